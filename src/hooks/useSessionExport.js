@@ -1,0 +1,20 @@
+import { useAsyncAction } from './useAsyncAction';
+import { useLocale } from './useLocale';
+import { useRuntime } from './useRuntime';
+
+/** Returns the action that writes the trials file of `sessionId` and opens the share sheet. */
+export function useSessionExport(sessionId) {
+  const { strings } = useLocale();
+  const { exporter, snackbar } = useRuntime();
+  const { showMessage, showError } = snackbar.getState();
+
+  return useAsyncAction(async () => {
+    try {
+      const shareResult = await exporter.shareFile(await exporter.writeSessionFile(sessionId));
+      if (shareResult === 'closed') showMessage(strings.export.shareClosed);
+      else showError(strings.export.shareUnavailable);
+    } catch {
+      showError(strings.export.failed);
+    }
+  });
+}
