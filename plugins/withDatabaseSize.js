@@ -1,0 +1,15 @@
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+
+/** AsyncStorage caps its Android database at 6 MiB, which holds about 250 ten-minute sessions. */
+const DATABASE_SIZE_MB = 512;
+
+module.exports = function withDatabaseSize(config) {
+  return withGradleProperties(config, (gradleConfig) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(DATABASE_SIZE_MB),
+    );
+    return gradleConfig;
+  });
+};
