@@ -31,10 +31,12 @@ export class RunSimulator {
     this.run = reduceRun(this.run, { nowMs: this.nowMs, ...event }, this.random);
   }
 
-  drawFrame() {
-    this.nowMs = this.nextFrameMs;
-    this.nextFrameMs += this.frameIntervalMs;
-    const timestampMs = this.run.isFrameStampedAtEnd ? this.nextFrameMs : this.nowMs;
+  /** With `lagMs` the callback runs that late, and the frames in between are dropped. */
+  drawFrame(lagMs = 0) {
+    const startMs = this.nextFrameMs;
+    this.nowMs = startMs + lagMs;
+    this.dropFrames(1 + Math.floor(lagMs / this.frameIntervalMs));
+    const timestampMs = this.run.isFrameStampedAtEnd ? startMs + this.frameIntervalMs : startMs;
     this.dispatchEvent({ type: 'frame', timestampMs });
   }
 

@@ -1,7 +1,25 @@
 import { computeMedian } from '../statistics';
 
 const INITIAL_INTERVAL_MS = 1000 / 60;
-const INTERVAL_SAMPLE_COUNT = 5;
+const SAMPLE_COUNT = 5;
+
+/** A gap of more than this many intervals holds a dropped frame. */
+export const DROPPED_FRAME_INTERVAL_RATIO = 1.5;
+/** A callback that runs later than this share of the interval may miss its display refresh. */
+const MAX_LAG_INTERVAL_RATIO = 0.5;
+
+/**
+ * Returns how much later in its frame this callback runs than each recent callback ran in its own.
+ * Each clock is compared only with itself, so their different origins cancel.
+ */
+function updateRelativeLags(previousFrame, gapMs, nowMs) {
+  'worklet';
+  const addedLagMs = nowMs - previousFrame.callbackNowMs - gapMs;
+  return previousFrame.relativeLagsMs
+    .concat(0)
+    .slice(-SAMPLE_COUNT)
+    .map((lagMs) => lagMs + addedLagMs);
+}
 
 /**
  * Returns the frame that follows `previousFrame` (null for the first). iOS stamps a frame with
@@ -12,8 +30,9 @@ export function advanceFrame(previousFrame, { timestampMs, nowMs }, isStampedAtE
   'worklet';
   const gapMs = previousFrame ? timestampMs - previousFrame.timestampMs : 0;
   const recentGapsMs = previousFrame
-    ? previousFrame.recentGapsMs.concat(gapMs).slice(-INTERVAL_SAMPLE_COUNT)
+    ? previousFrame.recentGapsMs.concat(gapMs).slice(-SAMPLE_COUNT)
     : [];
+  const relativeLagsMs = previousFrame ? updateRelativeLags(previousFrame, gapMs, nowMs) : [];
   const intervalMs = computeMedian(recentGapsMs) ?? INITIAL_INTERVAL_MS;
   return {
     timestampMs,
@@ -21,9 +40,20 @@ export function advanceFrame(previousFrame, { timestampMs, nowMs }, isStampedAtE
     endMs: isStampedAtEnd ? timestampMs : timestampMs + intervalMs,
     intervalMs,
     gapMs,
-    recentGapsMs,
+    lagMs: Math.max(0, ...relativeLagsMs),
     callbackNowMs: nowMs,
+    recentGapsMs,
+    relativeLagsMs,
   };
+}
+
+/** False when the callback ran late, or when dropped frames have inflated `intervalMs`. */
+export function hasReliableEnd({ lagMs, intervalMs, recentGapsMs }) {
+  'worklet';
+  return (
+    lagMs <= MAX_LAG_INTERVAL_RATIO * intervalMs &&
+    intervalMs <= DROPPED_FRAME_INTERVAL_RATIO * Math.min(...recentGapsMs)
+  );
 }
 
 /**
@@ -32,5 +62,5 @@ export function advanceFrame(previousFrame, { timestampMs, nowMs }, isStampedAtE
  */
 export function convertToFrameClock(frame, nowMs) {
   'worklet';
-  return frame.startMs + (nowMs - frame.callbackNowMs);
+  return frame.startMs + frame.lagMs + (nowMs - frame.callbackNowMs);
 }
