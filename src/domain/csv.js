@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy';
+
 import { roundTo } from './statistics';
 import { hasFormulaPrefix } from './textInput';
 
@@ -98,22 +100,28 @@ export function buildCsvHeader(tableName) {
   return BYTE_ORDER_MARK + [...sessionColumns, ...trialColumns].join(',') + LINE_END;
 }
 
-/** Returns the lines of `records` in the table `tableName`, each with its line end. */
-export function buildCsvLines(tableName, records) {
+function buildTrialRows(sessionFields, trials, trialFormatters) {
+  const rows = trials.map((trial) => {
+    let row = sessionFields;
+    for (const formatField of trialFormatters) row += `,${formatField(trial)}`;
+    return row + LINE_END;
+  });
+  return rows.join('');
+}
+
+/** Returns the rows of `records` in the table `tableName` as text, each with its line end. */
+export function buildCsvRows(tableName, records) {
   const { sessionColumns, trialColumns } = TABLES[tableName];
   const trialFormatters = trialColumns.map((column) => TRIAL_COLUMNS[column]);
-  const lines = [];
-  for (const record of records) {
+  const recordTexts = records.map((record) => {
     const sessionFields = sessionColumns.map((column) => SESSION_COLUMNS[column](record)).join(',');
-    if (trialFormatters.length === 0) {
-      lines.push(sessionFields + LINE_END);
-      continue;
-    }
-    for (const trial of record.trials) {
-      let line = sessionFields;
-      for (const formatField of trialFormatters) line += `,${formatField(trial)}`;
-      lines.push(line + LINE_END);
-    }
-  }
-  return lines;
+    if (trialColumns.length === 0) return sessionFields + LINE_END;
+    return buildTrialRows(sessionFields, record.trials, trialFormatters);
+  });
+  return recordTexts.join('');
+}
+
+export function countCsvRows(tableName, records) {
+  if (TABLES[tableName].trialColumns.length === 0) return records.length;
+  return sumBy(records, (record) => record.trials.length);
 }

@@ -1,6 +1,6 @@
 import uuid from 'react-native-uuid';
 
-import { buildCsvHeader, buildCsvLines } from '../domain/csv';
+import { buildCsvHeader, buildCsvRows, countCsvRows } from '../domain/csv';
 import { buildBulkFileName, buildSessionFileName } from '../domain/exportFileNames';
 import { MS_PER_DAY } from '../domain/time';
 
@@ -49,9 +49,8 @@ export function createExporter({ store, files }) {
   }
 
   async function appendRecords(file, records) {
-    const lines = buildCsvLines(file.tableName, records);
-    await files.appendText(file, lines.join(''));
-    file.rowCount += lines.length;
+    await files.appendText(file, buildCsvRows(file.tableName, records));
+    file.rowCount += countCsvRows(file.tableName, records);
   }
 
   async function deleteDirectories(shouldDelete) {

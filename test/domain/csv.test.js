@@ -1,14 +1,12 @@
 import * as fc from 'fast-check';
 
-import { buildCsvHeader, buildCsvLines } from '../../src/domain/csv';
+import { buildCsvHeader, buildCsvRows } from '../../src/domain/csv';
 import { buildSessionFileName } from '../../src/domain/exportFileNames';
 import { parseCsv } from '../support/parseCsv';
 import { buildRecord } from '../support/records';
 
 function buildCsv(tableName, recordOptions) {
-  return (
-    buildCsvHeader(tableName) + buildCsvLines(tableName, [buildRecord(recordOptions)]).join('')
-  );
+  return buildCsvHeader(tableName) + buildCsvRows(tableName, [buildRecord(recordOptions)]);
 }
 
 test('writes the trials file with a BOM, CRLF, one decimal and empty nulls', () => {
