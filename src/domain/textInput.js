@@ -2,7 +2,9 @@ export const MAX_PARTICIPANT_LENGTH = 32;
 export const MAX_NOTE_LENGTH = 2000;
 
 const MAX_SUGGESTION_COUNT = 4;
-const CONTROL_CHARACTER_PATTERN = /[\u0000-\u001f\u007f-\u009f\u2028\u2029]/;
+// Also zero-width and bidirectional marks, with which two different labels would look the same.
+const CONTROL_CHARACTER_PATTERN =
+  /[\u0000-\u001f\u007f-\u009f\u200b\u200e\u200f\u2028-\u202e\u2060\ufeff]/;
 const FORMULA_PREFIX_PATTERN = /^[=+\-@\t\r]/;
 
 /** Counts code points, so that an emoji outside the BMP is one character. */

@@ -17,6 +17,7 @@ test.each([
   ['-1', 'formulaPrefix'],
   ['@lab', 'formulaPrefix'],
   ['P\t007', 'controlCharacter'],
+  ['P007\u200b', 'controlCharacter'],
   ['x'.repeat(33), 'tooLong'],
 ])('refuses %j as %s', (text, error) => {
   expect(parseParticipant(text).error).toBe(error);
