@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,9 +24,11 @@ function BackButton() {
 export function Screen({ title, subtitle, leading = <BackButton />, trailing, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    // A screen that stays attached under another must not take keyboard focus.
+    <View inert={!isFocused} style={[styles.screen, { paddingTop: insets.top }]}>
       <Row gap="md" style={styles.header}>
         {leading}
         <View style={FLEX.fill}>
@@ -43,7 +45,8 @@ export function Screen({ title, subtitle, leading = <BackButton />, trailing, fo
       </Row>
       <View style={styles.body}>
         {children}
-        <Snackbar bottomInset={footer ? 0 : insets.bottom} />
+        {/* Only the focused screen has one, so no timer runs under Test. */}
+        {isFocused && <Snackbar bottomInset={footer ? 0 : insets.bottom} />}
       </View>
       {footer && (
         <View style={[styles.footer, { paddingBottom: insets.bottom }]}>

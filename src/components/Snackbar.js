@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -38,12 +37,9 @@ function SnackbarMessage({ message, bottomInset }) {
   );
 }
 
-/** Only the focused screen shows the message, so no timer runs under Test. */
 export function Snackbar({ bottomInset }) {
   const message = useSnackbar((state) => state.message);
-  const isFocused = useIsFocused();
-  if (!message || !isFocused) return null;
-  return <SnackbarMessage message={message} bottomInset={bottomInset} />;
+  return message && <SnackbarMessage message={message} bottomInset={bottomInset} />;
 }
 
 const styles = StyleSheet.create({

@@ -19,6 +19,9 @@ const Stack = createStackNavigator();
 const NO_ANIMATION = { animation: 'none' };
 const TEST_OPTIONS = { ...NO_ANIMATION, gestureEnabled: false };
 
+// A detached History has no size, and its FlashList would lose the scroll position.
+const SESSION_DETAIL_OPTIONS = { detachPreviousScreen: false };
+
 export function AppStack() {
   const palette = usePalette();
   const { strings } = useLocale();
@@ -41,7 +44,11 @@ export function AppStack() {
         <Stack.Screen name={SCREEN_NAMES.test} component={TestScreen} options={TEST_OPTIONS} />
         <Stack.Screen name={SCREEN_NAMES.results} component={ResultsScreen} />
         <Stack.Screen name={SCREEN_NAMES.history} component={HistoryScreen} />
-        <Stack.Screen name={SCREEN_NAMES.sessionDetail} component={SessionDetailScreen} />
+        <Stack.Screen
+          name={SCREEN_NAMES.sessionDetail}
+          component={SessionDetailScreen}
+          options={SESSION_DETAIL_OPTIONS}
+        />
         <Stack.Screen name={SCREEN_NAMES.trends} component={TrendsScreen} />
         <Stack.Screen name={SCREEN_NAMES.settings} component={SettingsScreen} />
       </Stack.Navigator>

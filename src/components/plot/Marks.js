@@ -27,15 +27,19 @@ const OUTCOME_SHAPES = {
   timeout: 'triangle',
 };
 
+const FINE_GRID_SIZE = 0.5;
+/** This many marks overlap so much that a grid of one radius looks the same. */
+const COARSE_GRID_MARK_COUNT = 2000;
+
 /**
- * Draws all `positions` (`{ x, y }`) as one path. Positions are snapped to half a point and drawn
- * once each, so the path's size is bounded by the plot's area.
+ * Draws all `positions` (`{ x, y }`) as one path. Positions are snapped to a grid and drawn once
+ * each, so the path's size is bounded by the plot's area.
  */
 export function Marks({ positions, shape = 'circle', radius, color, ...pathProps }) {
   if (positions.length === 0) return null;
-  const centers = new Set(
-    positions.map(({ x, y }) => `M${Math.round(2 * x) / 2} ${Math.round(2 * y) / 2}`),
-  );
+  const gridSize = positions.length > COARSE_GRID_MARK_COUNT ? radius : FINE_GRID_SIZE;
+  const snapToGrid = (value) => Math.round(value / gridSize) * gridSize;
+  const centers = new Set(positions.map(({ x, y }) => `M${snapToGrid(x)} ${snapToGrid(y)}`));
   const shapeData = SHAPES[shape](radius);
   const paint =
     shape === 'cross'
