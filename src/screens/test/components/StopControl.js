@@ -45,8 +45,8 @@ export function StopControl({ run, top, onStop, onLayout }) {
 
   const progressStyle = useAnimatedStyle(() => {
     const heldMs = hold.get()?.isHeld ? getFrameTimeMs(run) - hold.get().changedAtMs : 0;
-    const progress = Math.min(heldMs / HOLD_DURATION_MS, 1);
-    return { transform: [{ translateX: (progress - 1) * CONTROL_WIDTH }] };
+    // A number, unlike a transform array, compares equal and so causes no update while idle.
+    return { width: Math.min(heldMs / HOLD_DURATION_MS, 1) * CONTROL_WIDTH };
   });
 
   const hintStyle = useAnimatedStyle(() => {
@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: RADII.pill,
   },
-  progress: { position: 'absolute', inset: 0, backgroundColor: TEST_COLORS.box },
+  progress: { position: 'absolute', left: 0, height: '100%', backgroundColor: TEST_COLORS.box },
   label: { ...TYPE_SCALE.bodyStrong, color: TEST_COLORS.control },
   hint: { position: 'absolute', right: SPACING.xl, paddingTop: SPACING.sm, pointerEvents: 'none' },
 });
