@@ -32,7 +32,7 @@ export function ResultsScreen({ navigation, route }) {
   const { session } = record;
 
   const noteEditor = useNoteEditor(session);
-  const sessionExport = useSessionExport(sessionId);
+  const sessionExport = useSessionExport(sessionId, noteEditor);
   // Saving a note writes the whole record, so it also saves an unsaved session.
   const guard = useLeaveGuard(
     isUnsaved || noteEditor.isDirty,
@@ -46,11 +46,6 @@ export function ResultsScreen({ navigation, route }) {
     } else {
       showError(strings.note.leaveTitle);
     }
-  }
-
-  function exportSession() {
-    noteEditor.saveDraft();
-    sessionExport.run();
   }
 
   return (
@@ -72,7 +67,7 @@ export function ResultsScreen({ navigation, route }) {
               title={strings.export.exportCsv}
               isBusy={sessionExport.isBusy}
               style={FLEX.grow}
-              onPress={exportSession}
+              onPress={sessionExport.run}
             />
             <Button
               testID="done-button"

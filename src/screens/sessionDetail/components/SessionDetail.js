@@ -26,13 +26,8 @@ export function SessionDetail({ record, initialTab, onDeleted }) {
   const [tab, setTab] = useState(initialTab);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const noteEditor = useNoteEditor(session);
-  const sessionExport = useSessionExport(session.id);
+  const sessionExport = useSessionExport(session.id, noteEditor);
   const guard = useLeaveGuard(noteEditor.isDirty, noteEditor.saveDraft);
-
-  function exportSession() {
-    noteEditor.saveDraft();
-    sessionExport.run();
-  }
 
   return (
     <Screen
@@ -44,7 +39,7 @@ export function SessionDetail({ record, initialTab, onDeleted }) {
             icon="share-outline"
             label={strings.export.exportCsv}
             isDisabled={sessionExport.isBusy}
-            onPress={exportSession}
+            onPress={sessionExport.run}
           />
           <IconButton
             icon="trash-outline"
