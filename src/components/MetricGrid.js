@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
   cell: { paddingRight: SPACING.xs },
   thirdWidth: { width: '33.33%' },
-  halfWidth: { width: '50%' },
+  halfWidth: { width: '50%', paddingRight: SPACING.md },
   unit: { letterSpacing: 0, fontVariant: [] },
 });

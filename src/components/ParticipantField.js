@@ -7,6 +7,7 @@ import { Row } from './Row';
 import { TextField } from './TextField';
 import { SPACING } from '../constants/layout';
 import { MAX_PARTICIPANT_LENGTH, parseParticipant, suggestParticipants } from '../domain/textInput';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useLocale } from '../hooks/useLocale';
 import { useParticipants } from '../hooks/useParticipants';
 
@@ -46,6 +47,7 @@ export function ParticipantField({ text, onChangeText, ...fieldProps }) {
   const { strings } = useLocale();
   // Suggestions outlast the focus, so that the layout does not shift under a finger.
   const [isEditing, setIsEditing] = useState(false);
+  const isLargeText = useIsLargeText();
   const { error } = parseParticipant(text);
 
   function selectSuggestion(label) {
@@ -58,9 +60,9 @@ export function ParticipantField({ text, onChangeText, ...fieldProps }) {
     <View style={styles.container}>
       <TextField
         label={strings.participant.optionalLabel}
-        isLabelHidden
+        isLabelHidden={!isLargeText}
         icon="person-outline"
-        suffix={strings.participant[text === '' ? 'optionalLabel' : 'label']}
+        suffix={!isLargeText && strings.participant[text === '' ? 'optionalLabel' : 'label']}
         placeholder={strings.participant.placeholder}
         value={text}
         isInvalid={error !== null}

@@ -9,12 +9,14 @@ import { Row } from '../../../components/Row';
 import { formatMetric } from '../../../components/summary/formatMetric';
 import { Touchable } from '../../../components/Touchable';
 import { FLEX, SPACING } from '../../../constants/layout';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useLocale } from '../../../hooks/useLocale';
 
 /** One session. It is a checkbox while `isSelecting`, and a button otherwise. */
 export function HistoryRow({ item, isSelecting, isSelected, onPress, onLongPress }) {
   const locale = useLocale();
   const { strings, format } = locale;
+  const isLargeText = useIsLargeText();
   const { row } = item;
   const median = formatMetric('medianRt', row.medianRt, locale);
   const lapses = strings.outcomeCounts.lapse(row.lapses);
@@ -49,7 +51,8 @@ export function HistoryRow({ item, isSelecting, isSelected, onPress, onLongPress
           <AppText variant="bodyStrong">
             {format.details(format.time(row.startTime), format.protocol(row.config))}
           </AppText>
-          <Row>
+          <Row isWrapping={isLargeText}>
+            {' '}
             {row.participant && (
               <AppText variant="caption" color="mutedText" numberOfLines={1} style={FLEX.shrink}>
                 {row.participant}

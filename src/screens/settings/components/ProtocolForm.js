@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SwitchRow } from './SwitchRow';
 import { Button } from '../../../components/Button';
@@ -7,6 +7,7 @@ import { Row } from '../../../components/Row';
 import { TextField } from '../../../components/TextField';
 import { CONTROL_HEIGHT, FLEX } from '../../../constants/layout';
 import { TIMING_LIMITS } from '../../../domain/protocols';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useLocale } from '../../../hooks/useLocale';
 import { useProtocolForm } from '../hooks/useProtocolForm';
 
@@ -14,6 +15,7 @@ import { useProtocolForm } from '../hooks/useProtocolForm';
 function FieldRow({ form, fields, children }) {
   const { settings, units } = useLocale().strings;
   const { values, errors } = form.formik;
+  const cellStyle = useIsLargeText() ? styles.fullWidth : FLEX.fill;
 
   function describeError(field) {
     const name = settings.fieldNames[field];
@@ -26,7 +28,7 @@ function FieldRow({ form, fields, children }) {
 
   return (
     <>
-      <Row gap="md" style={styles.fieldRow}>
+      <Row gap="md" isWrapping style={styles.fieldRow}>
         {fields.map((field) => (
           <TextField
             key={field}
@@ -37,11 +39,11 @@ function FieldRow({ form, fields, children }) {
             returnKeyType="done"
             value={values[field]}
             isInvalid={field in errors}
-            style={FLEX.fill}
+            style={cellStyle}
             onChangeText={(text) => form.changeField(field, text)}
           />
         ))}
-        {children}
+        {children && <View style={cellStyle}>{children}</View>}
       </Row>
       {fields
         .filter((field) => field in errors)
@@ -91,6 +93,7 @@ export function ProtocolForm({ config, isDirty }) {
 
 const styles = StyleSheet.create({
   fieldRow: { alignItems: 'flex-end' },
-  feedbackSwitch: { flex: 1, minHeight: CONTROL_HEIGHT },
+  fullWidth: { width: '100%' },
+  feedbackSwitch: { minHeight: CONTROL_HEIGHT },
   button: { flexGrow: 1, minWidth: '47%' },
 });
