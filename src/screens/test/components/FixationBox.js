@@ -28,6 +28,9 @@ function Layer({ run, name, children }) {
 function NumberLayer({ run, name, color, children }) {
   const animatedProps = useAnimatedProps(() => {
     const { layer, value } = selectDisplay(run.get());
+    // No text changes in the onset frame, whose layout would otherwise use up its time: the
+    // hidden stimulus already reads 0, and any other hidden layer keeps its text.
+    if (layer !== name && name !== 'stimulus') return {};
     const text = String(layer === name ? value : 0);
     return { text, defaultValue: text };
   });
