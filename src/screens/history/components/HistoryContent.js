@@ -80,6 +80,8 @@ export function HistoryContent({ list }) {
         <NoRows list={list} />
       ) : (
         <HistoryList
+          // A new filter starts at the top.
+          key={JSON.stringify(list.filter)}
           list={list}
           onOpen={(row) => navigation.navigate(SCREEN_NAMES.sessionDetail, { sessionId: row.id })}
         />

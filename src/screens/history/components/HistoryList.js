@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -12,13 +12,17 @@ import { HistoryRow } from './HistoryRow';
 // By default FlashList follows the top row, which scrolls the list when a filter changes.
 const NO_POSITION_TRACKING = { disabled: true };
 
+const FIRST_PAINT_ROW_COUNT = 30;
+
 const getItemKey = (item) => item.key;
 const getItemType = (item) => item.type;
 
 /** `list` comes from `useHistoryList`. */
 export function HistoryList({ list, onOpen }) {
   const { format } = useLocale();
-  const items = useMemo(() => buildHistoryItems(list.rows), [list.rows]);
+  // FlashList lays out every item before it paints, so the first paint gets only the first rows.
+  const rows = useDeferredValue(list.rows, list.rows.slice(0, FIRST_PAINT_ROW_COUNT));
+  const items = useMemo(() => buildHistoryItems(rows), [rows]);
 
   function renderItem({ item, index }) {
     if (item.type === 'day') {
@@ -46,8 +50,6 @@ export function HistoryList({ list, onOpen }) {
 
   return (
     <FlashList
-      // A new filter starts at the top.
-      key={JSON.stringify(list.filter)}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
