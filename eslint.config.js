@@ -51,6 +51,10 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         {
+          selector: 'JSXElement > JSXExpressionContainer > Literal',
+          message: 'A string outside <Text>, even a space, is an error on a phone.',
+        },
+        {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Take colours from src/constants/palette.js.',
         },

@@ -39,7 +39,6 @@ export function NoteField({ editor }) {
 
   return (
     <View style={styles.container}>
-      {' '}
       <TextField
         testID="note-input"
         label={strings.note.label}

@@ -52,7 +52,6 @@ export function HistoryRow({ item, isSelecting, isSelected, onPress, onLongPress
             {format.details(format.time(row.startTime), format.protocol(row.config))}
           </AppText>
           <Row isWrapping={isLargeText}>
-            {' '}
             {row.participant && (
               <AppText variant="caption" color="mutedText" numberOfLines={1} style={FLEX.shrink}>
                 {row.participant}
