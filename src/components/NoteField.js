@@ -6,6 +6,7 @@ import { ConfirmSheet } from './ConfirmSheet';
 import { InlineMessage } from './Notice';
 import { TextField } from './TextField';
 import { SPACING } from '../constants/layout';
+import { TYPE_SCALE } from '../constants/typeScale';
 import { MAX_NOTE_LENGTH } from '../domain/textInput';
 import { useLocale } from '../hooks/useLocale';
 
@@ -60,7 +61,9 @@ export function NoteField({ editor }) {
           />
         }
       />
-      <NoteStatus editor={editor} />
+      <View style={styles.status}>
+        <NoteStatus editor={editor} />
+      </View>
     </View>
   );
 }
@@ -83,5 +86,7 @@ export function DiscardNoteSheet({ guard }) {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
+  // The field ends its screen, so a message without reserved space would appear out of view.
+  status: { minHeight: TYPE_SCALE.caption.lineHeight },
   saveButton: { alignSelf: 'flex-start', maxWidth: '45%' },
 });

@@ -209,7 +209,7 @@ export const es = {
       explanation: 'Cuánto duró la sesión, en minutos y segundos.',
     },
     lapseProbability: {
-      label: 'Tasa de lapsos',
+      label: '% de lapsos',
       explanation: 'La proporción de ensayos que fueron lapsos, sin contar las anticipaciones.',
     },
     slowest10MeanReciprocal: {
@@ -217,7 +217,7 @@ export const es = {
       explanation: 'La velocidad de la décima parte más lenta de las respuestas.',
     },
     timeOnTaskSlope: {
-      label: 'Cambio / min',
+      label: 'Cambio/min',
       explanation:
         'Cuánto cambió la velocidad con cada minuto, a partir de diez respuestas: bajo cero indica que fue bajando.',
     },
