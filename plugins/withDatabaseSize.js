@@ -1,6 +1,6 @@
 const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
 
-/** AsyncStorage caps its Android database at 6 MiB, which holds about 250 ten-minute sessions. */
+/** AsyncStorage caps its Android database at 6 MiB, which holds only a few hundred sessions. */
 const DATABASE_SIZE_MB = 512;
 
 module.exports = function withDatabaseSize(config) {
