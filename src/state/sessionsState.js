@@ -44,7 +44,7 @@ export function createSessionsState(store) {
       saveParticipant: (sessionId, participant) =>
         mirrorChange(store.saveParticipant(sessionId, participant)),
       deleteSessions: (sessionIds) => mirrorChange(store.deleteSessions(sessionIds)),
-      deleteAll: () => mirrorChange(store.deleteAll()),
+      deleteAll: () => mirrorChange(store.deleteAll()).then(get().clearRecoveredCount),
       clearRecoveredCount: () => set({ recoveredCount: 0 }),
     };
   });

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildRecord, createStorageWith, readStoredRecords } from '../support/records';
+import {
+  buildRecord,
+  createStorageWith,
+  getRunningSession,
+  openStore,
+  readStoredRecords,
+} from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 async function renderWithMedians(mediansMs) {
@@ -61,4 +67,27 @@ test('stays on Home, naming the cause, for the label =1+1', async () => {
   await app.typeText('participant-input', '=1+1');
   await app.pressTestId('protocol-card-pvtb');
   expect(screen.getByText(/Spreadsheets read that as a formula/)).toBeOnTheScreen();
+});
+
+describe('after the app closed during a test', () => {
+  let app;
+
+  beforeEach(async () => {
+    const storage = await createStorageWith([]);
+    await (await openStore(storage)).saveSession(getRunningSession(buildRecord()));
+    app = await renderApp({ storage });
+  });
+
+  test('says that the test was cut short', () => {
+    expect(screen.getByText('1 test was cut short')).toBeOnTheScreen();
+  });
+
+  test('drops that notice when all data is deleted', async () => {
+    await app.pressTestId('settings-link');
+    await app.press('Delete all data');
+    await app.typeText('delete-all-input', 'DELETE');
+    await app.press('Delete');
+    await app.press('Back');
+    expect(screen.queryByText('1 test was cut short')).toBeNull();
+  });
 });
