@@ -22,9 +22,14 @@ export function Quantity({ value, unit, variant = 'metric', unitVariant = 'capti
   );
 }
 
+/** The text that `Quantity` shows. */
+export function describeQuantity({ value, unit }) {
+  return unit ? `${value} ${unit}` : value;
+}
+
 /** Returns `{ label, value, unit }` as one phrase for screen readers. */
-export function describeMetric({ label, value, unit }) {
-  return `${label}: ${[value, unit].filter(Boolean).join(' ')}`;
+export function describeMetric(metric) {
+  return `${metric.label}: ${describeQuantity(metric)}`;
 }
 
 /** Shows `metrics`, each `{ label, value, unit }`. With `onSelect` each one is a button. */

@@ -4,7 +4,7 @@ import { FLEX } from '../../constants/layout';
 import { useLocale } from '../../hooks/useLocale';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Quantity } from '../MetricGrid';
+import { describeMetric, Quantity } from '../MetricGrid';
 import { Row } from '../Row';
 import { Sheet } from '../Sheet';
 
@@ -28,10 +28,10 @@ export function ExplainedMetric({ label, value, unit, explanation }) {
 /** Explains `metric`, which needs a `label` and an `explanation`, and then `relatedMetrics`. */
 export function ExplanationSheet({ metric, relatedMetrics = [], onClose }) {
   const { strings } = useLocale();
-  const quantity = [metric.value, metric.unit].filter(Boolean).join(' ');
+
   return (
     <Sheet
-      title={quantity ? `${metric.label}: ${quantity}` : metric.label}
+      title={metric.value ? describeMetric(metric) : metric.label}
       message={metric.explanation}
       actions={<Button title={strings.common.close} onPress={onClose} />}
       onClose={onClose}

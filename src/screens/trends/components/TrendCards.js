@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TrendPlot } from './TrendPlot';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { describeQuantity } from '../../../components/MetricGrid';
 import { OutcomeSymbol } from '../../../components/plot/Marks';
 import { Row } from '../../../components/Row';
 import { formatMetric } from '../../../components/summary/formatMetric';
@@ -69,8 +70,7 @@ export function TrendCards({ trend, metric, selectedPoint, onSelect }) {
   const plotProps = { trend, metric, selectedPoint, onSelect };
 
   function describeValue(point) {
-    const { value, unit } = formatMetric(metric, point.value, locale);
-    return unit ? `${value} ${unit}` : value;
+    return describeQuantity(formatMetric(metric, point.value, locale));
   }
 
   return (
