@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Line, Rect } from 'react-native-svg';
 
 import { OutcomeMarks } from './Marks';
@@ -79,8 +80,11 @@ function LapseLegend({ text, right }) {
   );
 }
 
-/** RT by trial on a logarithmic axis, with the lapse line. `isCompact` omits axes and labels. */
-export function RtPlot({ record, isCompact = false }) {
+/**
+ * RT by trial on a logarithmic axis, with the lapse line. `isCompact` omits axes and labels. It is
+ * memoized, because each of its screens renders again on every keystroke in a text field.
+ */
+export const RtPlot = memo(function RtPlot({ record, isCompact = false }) {
   const { strings, format } = useLocale();
   const { trials, summary } = record;
   const { lapseMs, timeoutMs } = record.session.configSnapshot;
@@ -147,4 +151,4 @@ export function RtPlot({ record, isCompact = false }) {
       )}
     </PlotFrame>
   );
-}
+});
