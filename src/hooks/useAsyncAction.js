@@ -1,28 +1,23 @@
 import { useRef, useState } from 'react';
 
-/**
- * Wraps the async `action`. `run` ignores a call while one is in flight, never rejects, and
- * resolves with whether `action` succeeded. `status` is `idle`, `busy`, `done` or `failed`.
- */
+/** Wraps the async `action`. `run` ignores a call while one is in flight, and never rejects. */
 export function useAsyncAction(action) {
   const [status, setStatus] = useState('idle');
   const isInFlightRef = useRef(false);
 
   async function run(...args) {
-    if (isInFlightRef.current) return false;
+    if (isInFlightRef.current) return;
     isInFlightRef.current = true;
     setStatus('busy');
     try {
       await action(...args);
-      setStatus('done');
-      return true;
+      setStatus('idle');
     } catch {
       setStatus('failed');
-      return false;
     } finally {
       isInFlightRef.current = false;
     }
   }
 
-  return { run, status, isBusy: status === 'busy', hasFailed: status === 'failed' };
+  return { run, isBusy: status === 'busy', hasFailed: status === 'failed' };
 }

@@ -1,4 +1,4 @@
-/** Returns `{ outcome, metricKey, text }` for each count. Timeouts are listed only when present. */
+/** Returns `{ outcome, text }` for each count. Timeouts are listed only when present. */
 export function listOutcomeCounts(summary, strings) {
   const metricKeys = {
     valid: 'validCount',
@@ -8,7 +8,6 @@ export function listOutcomeCounts(summary, strings) {
   };
   return Object.entries(metricKeys).map(([outcome, metricKey]) => ({
     outcome,
-    metricKey,
     text: strings.outcomeCounts[outcome](summary[metricKey]),
   }));
 }

@@ -127,7 +127,8 @@ export function createStore(storage) {
       enqueue(async () => {
         const record = await editRecord(sessionId, { note });
         // The index holds no note, so it needs a write only for a session that has no row yet.
-        await (record === unsavedRecord ? commitRecord : recordStorage.writeFinalRecord)(record);
+        if (record === unsavedRecord) await commitRecord(record);
+        else await recordStorage.writeFinalRecord(record);
       }),
 
     saveParticipant: (sessionId, participant) =>
